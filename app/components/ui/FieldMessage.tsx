@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { AppText } from './AppText';
+
+interface FieldMessageProps {
+  errorMessage?: string;
+  warningMessage?: string;
+}
+
+export function FieldMessage({ errorMessage, warningMessage }: FieldMessageProps): ReactElement | null {
+  const message = errorMessage ?? warningMessage;
+  if (!message) return null;
+  return (
+    <AppText
+      role="alert"
+      aria-live="polite"
+      variant="caption"
+      color={errorMessage ? 'danger' : 'secondaryText'}
+      style={styles.message}
+    >
+      {message}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { marginTop: spacing.xs, marginHorizontal: spacing.xs },
+});
