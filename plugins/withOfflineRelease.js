@@ -1,0 +1,29 @@
+// @ts-check
+const { mkdir, writeFile } = require('node:fs/promises');
+const { join } = require('node:path');
+
+const { withDangerousMod } = require('expo/config-plugins');
+
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
+  <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
+`;
+
+/**
+ * Removes the INTERNET permission from Android release builds, so that ML Kit cannot send usage metrics.
+ * `blockedPermissions` would also cut development builds off from the dev server.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+function withOfflineRelease(config) {
+  return withDangerousMod(config, [
+    'android',
+    async (androidConfig) => {
+      const releaseDirectory = join(androidConfig.modRequest.platformProjectRoot, 'app/src/release');
+      await mkdir(releaseDirectory, { recursive: true });
+      await writeFile(join(releaseDirectory, 'AndroidManifest.xml'), RELEASE_MANIFEST);
+      return androidConfig;
+    },
+  ]);
+}
+
+module.exports = withOfflineRelease;
