@@ -24,7 +24,7 @@ export function createMemoryFiles(switches: Switches = {}): MemoryFileService {
         remove: () => void files.delete(fileName),
       };
     },
-    removeExportedFiles: () => files.clear(),
+    removeTemporaryFiles: () => files.clear(),
     listFileNames: () => [...files.keys()],
     readFile(uri) {
       const chunks = files.get(uri);

@@ -5,6 +5,7 @@ export const UI_FONT_FAMILY = 'Outfit';
 
 export const MIN_TOUCH_SIZE = 44;
 export const FIELD_MIN_HEIGHT = 46;
+export const SHORT_WINDOW_HEIGHT = 700;
 export const DISABLED_OPACITY = 0.4;
 export const ANIMATION_DURATION_MS = 220;
 
@@ -13,7 +14,7 @@ export const spacing = { xs: 4, sm: 8, gap: 12, gutter: 16, section: 24 } as con
 export const radii = { input: 10, tile: 12, card: 16, sheet: 24, pill: 999 } as const;
 
 /** Text in buttons, headers and the action bar grows less, so that content keeps most of the screen. */
-export const fontScales = { max: 2, control: 1.5, chrome: 1.3, stackedLayout: 1.3 } as const;
+export const fontScales = { max: 2, control: 1.5, chrome: 1.2, stackedLayout: 1.3 } as const;
 
 export const typography = {
   display: { fontSize: 28, lineHeight: 36, fontWeight: '700' },

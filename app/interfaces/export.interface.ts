@@ -17,7 +17,8 @@ export interface WritableFile {
 export interface FileService {
   /** Creates an empty file in the export directory. It and `appendBytes` throw `FileWriteError`. */
   createFile(fileName: string): WritableFile;
-  removeExportedFiles(): void;
+  /** Removes earlier exports, and photos that an interrupted scan left. */
+  removeTemporaryFiles(): void;
 }
 
 export interface PrintService {

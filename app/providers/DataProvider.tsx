@@ -29,7 +29,7 @@ export function DataProvider({ children }: { children: ReactNode }): ReactElemen
 
   useEffect(() => {
     // A share target can read its file after the share sheet has closed, so exports live until the next launch.
-    services.files.removeExportedFiles();
+    services.files.removeTemporaryFiles();
     loadAppData(services).then(
       (data) => setState({ status: 'loaded', data }),
       (error: unknown) => setState({ status: 'failed', error }),

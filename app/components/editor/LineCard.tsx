@@ -16,8 +16,10 @@ import type { SlipForm } from '@/hooks/useSlipForm';
 import { useIsLargeText, useMessages } from '@/providers/EnvironmentContext';
 import type { Typeface } from '@/schemas/slipSchema';
 
-/** An amount of this many characters fits half of the row. A longer one takes width from the account title. */
-const HALF_ROW_AMOUNT_LENGTH = 9;
+const MIN_FIELD_WIDTH = 124;
+/** An amount field needs its frame plus this much per character, and wraps to its own row when it lacks it. */
+const AMOUNT_CHARACTER_WIDTH = 12;
+const AMOUNT_FRAME_WIDTH = 46;
 
 interface LineCardProps {
   line: LineDraft;
@@ -48,17 +50,20 @@ export const LineCard = memo(function LineCard({
   const isStacked = useIsLargeText();
   const amountInput = parseAmountInput(line.amountText);
   const descriptionFieldId = `${line.key}.description`;
-  const amountFlex = Math.min(2, Math.max(1, line.amountText.length / HALF_ROW_AMOUNT_LENGTH));
+  const amountWidth = Math.max(
+    MIN_FIELD_WIDTH,
+    AMOUNT_FRAME_WIDTH + line.amountText.length * AMOUNT_CHARACTER_WIDTH,
+  );
 
   return (
     <Card style={styles.card}>
-      <View style={isStacked ? styles.column : styles.row}>
+      <View style={[styles.row, styles.wrappingRow]}>
         <SelectField
           label={editor.lineField(editor.fields.accountTitle, lineNumber)}
-          placeholder={editor.fields.accountTitle}
+          placeholder={editor.accountPlaceholder}
           value={line.accountTitle}
           onPress={() => onChooseAccount(line.key)}
-          style={!isStacked && styles.field}
+          style={[styles.wrappingField, { flexBasis: isStacked ? '100%' : MIN_FIELD_WIDTH }]}
         />
         <TextField
           ref={fieldFocus.registerField(line.key)}
@@ -74,7 +79,7 @@ export const LineCard = memo(function LineCard({
           onChangeText={(amountText) => updateDraft((draft) => updateLine(draft, line.key, { amountText }))}
           onBlur={() => updateDraft((draft) => formatLineAmount(draft, line.key))}
           onSubmitEditing={() => fieldFocus.focusField(descriptionFieldId)}
-          style={!isStacked && { flex: amountFlex }}
+          style={[styles.wrappingField, { flexBasis: isStacked ? '100%' : amountWidth }]}
         />
       </View>
       <FieldMessage
@@ -111,6 +116,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   card: { padding: spacing.gap },
   descriptionRow: { marginTop: spacing.sm },
-  column: { gap: spacing.sm },
+  wrappingRow: { flexWrap: 'wrap' },
+  wrappingField: { flexGrow: 1, flexShrink: 1 },
   field: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors } from '@/constants/colors';
-import { fontScales, radii, spacing } from '@/constants/theme';
+import { fontScales, radii, SHORT_WINDOW_HEIGHT, spacing } from '@/constants/theme';
 import { SLIP_RECT } from '@/core/layout/geometry';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { describePreview } from '@/locales/descriptions';
@@ -17,7 +17,6 @@ import type { PrintableSlip } from '@/schemas/slipSchema';
 
 /** The largest part of the height above the keyboard that the slip takes. */
 const MAX_HEIGHT_RATIO = 0.26;
-const CAPTION_MIN_WINDOW_HEIGHT = 700;
 
 interface PreviewDockProps {
   slip: PrintableSlip;
@@ -39,7 +38,7 @@ export function PreviewDock({ slip, onPress }: PreviewDockProps): ReactElement {
         onPress={onPress}
         style={[styles.button, { maxWidth }]}
       >
-        {availableHeight >= CAPTION_MIN_WINDOW_HEIGHT && (
+        {availableHeight >= SHORT_WINDOW_HEIGHT && (
           <View style={styles.caption}>
             <AppText variant="caption" color="chromeSecondaryText" maxScale={fontScales.chrome}>
               {messages.preview.title}

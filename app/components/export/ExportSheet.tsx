@@ -79,8 +79,8 @@ export function ExportSheet({ slips, onClose }: ExportSheetProps): ReactElement 
         onClose={onClose}
       >
         {isOverLimit && <Notice isError message={messages.overLimit(formatAmount(MAX_EXPORT_SLIP_COUNT))} />}
-        {!isOverLimit && plan.packaging === 'zipOfPages' && <Notice message={messages.zipOfPagesHint} />}
         <ExportPreview plan={plan} />
+        {!isOverLimit && plan.packaging === 'zipOfPages' && <Notice message={messages.zipOfPagesHint} />}
         <ExportOptionsForm options={options} plan={plan} onChange={changeOptions} />
       </Sheet>
       {rasterRequest && <OffscreenPages key={rasterRequest.id} request={rasterRequest} />}

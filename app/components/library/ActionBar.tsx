@@ -8,10 +8,7 @@ import { spacing } from '@/constants/theme';
 export function ActionBar({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View
-      role="toolbar"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
-    >
+    <View role="toolbar" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
       {children}
     </View>
   );
@@ -21,7 +18,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     backgroundColor: colors.chrome,
   },
 });

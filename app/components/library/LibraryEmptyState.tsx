@@ -7,6 +7,7 @@ import { StatusView } from '@/components/ui/StatusView';
 import { shadows } from '@/constants/colors';
 import { spacing } from '@/constants/theme';
 import { createBlankContent } from '@/core/slip/slipContent';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useSettings } from '@/providers/DataContext';
 import { useMessages, useServices } from '@/providers/EnvironmentContext';
@@ -19,13 +20,14 @@ interface LibraryEmptyStateProps {
 export function LibraryEmptyState({ isRoot, onCreateSlip }: LibraryEmptyStateProps): ReactElement {
   const { library } = useMessages();
   const { getCurrentTime } = useServices();
+  const isShortWindow = useIsShortWindow();
   const nextSlip = {
     ...createBlankContent(useSettings(), getCurrentTime()),
     number: useLibrary().index.nextSlipNumber,
   };
   return (
     <StatusView
-      illustration={<SlipPaper slip={nextSlip} style={styles.slip} />}
+      illustration={<SlipPaper slip={nextSlip} style={[styles.slip, isShortWindow && styles.smallSlip]} />}
       title={library.emptyTitle}
       message={isRoot ? library.emptyMessage : library.emptyFolderMessage}
     >
@@ -35,6 +37,7 @@ export function LibraryEmptyState({ isRoot, onCreateSlip }: LibraryEmptyStatePro
 }
 
 const styles = StyleSheet.create({
+  smallSlip: { width: '44%', marginBottom: 0 },
   slip: {
     width: '76%',
     marginBottom: spacing.gutter,

@@ -76,7 +76,10 @@ export function LibraryRow({
           </AppText>
         </View>
         {amount !== undefined && (
-          <AppText variant="strong" maxScale={amount.length > MAX_INLINE_AMOUNT_LENGTH ? 1 : undefined}>
+          <AppText
+            variant="strong"
+            maxScale={amount.length > MAX_INLINE_AMOUNT_LENGTH ? fontScales.chrome : undefined}
+          >
             {amount}
           </AppText>
         )}

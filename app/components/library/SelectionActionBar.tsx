@@ -48,5 +48,5 @@ export function SelectionActionBar({
 }
 
 const styles = StyleSheet.create({
-  exportButton: { width: '52%', minHeight: 50, marginTop: spacing.sm, marginHorizontal: spacing.gap },
+  exportButton: { width: '52%', minHeight: 50, marginTop: spacing.sm, marginHorizontal: spacing.sm },
 });

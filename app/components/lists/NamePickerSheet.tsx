@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { StatusView } from '@/components/ui/StatusView';
 import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
 import { createLabelFilter, getSuggestedLabels, LIST_LABEL_LIMITS } from '@/core/library/lists';
@@ -128,7 +129,15 @@ export function NamePickerSheet({
         renderSectionHeader={({ section }) => renderCaption(section.title)}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={commands}
-        ListEmptyComponent={typedName === '' ? renderCaption(lists.pickerEmpty) : null}
+        ListEmptyComponent={
+          typedName === '' ? (
+            <StatusView
+              illustration="storefront-outline"
+              title={lists.emptyTitle}
+              message={lists.pickerEmpty}
+            />
+          ) : null
+        }
         initialNumToRender={16}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"

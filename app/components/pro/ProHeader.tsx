@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { fontScales, spacing } from '@/constants/theme';
 import { FREE_SLIP_LIMIT } from '@/core/entitlement/entitlement';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { Usage } from '@/hooks/useUsage';
 import { useIsLargeText, useMessages } from '@/providers/EnvironmentContext';
 
@@ -19,8 +20,8 @@ interface ProHeaderProps {
 
 export function ProHeader({ usage: { proStatus, liveSlipCount }, onClose }: ProHeaderProps): ReactElement {
   const { common, pro } = useMessages();
-  // Large text needs the header's height for the plans.
-  const isCompact = useIsLargeText();
+  const isLargeText = useIsLargeText();
+  const isCompact = useIsShortWindow() || isLargeText;
   return (
     <Header>
       <View style={[styles.titles, isCompact && styles.compactTitles]}>

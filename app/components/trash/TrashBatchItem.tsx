@@ -31,7 +31,7 @@ export function TrashBatchItem({ batch, actions }: TrashBatchItemProps): ReactEl
 
   return (
     <View style={[styles.item, !isStacked && styles.row]}>
-      <View style={[styles.row, styles.summary, !isStacked && styles.fill]}>
+      <View style={[styles.row, styles.summary, isStacked ? styles.stackedSummary : styles.fill]}>
         {isSlip ? <Badge text={String(batch.slip.number)} /> : <Badge icon="folder" tone="tint" />}
         <View style={styles.fill}>
           <AppText variant="row" numberOfLines={2}>
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   summary: { gap: spacing.gap },
+  stackedSummary: { paddingRight: spacing.gap },
   actions: { justifyContent: 'flex-end' },
   urgent: { color: colors.danger, fontWeight: '700' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
-import { radii, spacing } from '@/constants/theme';
+import { fontScales, radii, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -16,7 +16,12 @@ export function Notice({ message, isError }: NoticeProps): ReactElement {
   return (
     <View role="alert" accessible style={[styles.notice, isError && styles.error]}>
       <Icon name={isError ? 'alert-circle' : 'information-circle'} color={isError ? 'danger' : 'accent'} />
-      <AppText variant="label" color={isError ? 'danger' : 'chromeText'} style={styles.message}>
+      <AppText
+        variant="label"
+        maxScale={fontScales.control}
+        color={isError ? 'danger' : 'chromeText'}
+        style={styles.message}
+      >
         {message}
       </AppText>
     </View>

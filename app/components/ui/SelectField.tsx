@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { fontScales, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { fieldStyles } from './fieldStyles';
@@ -36,7 +36,12 @@ export function SelectField({
         style={fieldStyles.frame}
       >
         {icon && <Icon name={icon} size={18} />}
-        <AppText color={value ? 'text' : 'secondaryText'} numberOfLines={2} style={styles.value}>
+        <AppText
+          color={value ? 'text' : 'secondaryText'}
+          maxScale={fontScales.control}
+          numberOfLines={2}
+          style={styles.value}
+        >
           {value || placeholder}
         </AppText>
         {!icon && <Icon name="chevron-down" size={18} color="secondaryText" />}

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fontScales, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import type { IconName } from './Icon';
+
+/** Keeps the buttons near the first screenful. */
+const MAX_FONT_SCALE = 1.4;
 
 interface StatusViewProps {
   /** An icon name, or a picture. */
@@ -36,12 +39,17 @@ export function StatusView({
         variant="title"
         role="heading"
         color={isOnChrome ? 'chromeText' : 'text'}
-        maxScale={fontScales.control}
+        maxScale={MAX_FONT_SCALE}
         isCentered
       >
         {title}
       </AppText>
-      <AppText color={isOnChrome ? 'chromeSecondaryText' : 'secondaryText'} isCentered style={styles.message}>
+      <AppText
+        color={isOnChrome ? 'chromeSecondaryText' : 'secondaryText'}
+        maxScale={MAX_FONT_SCALE}
+        isCentered
+        style={styles.message}
+      >
         {message}
       </AppText>
       <View style={styles.actions}>{children}</View>
@@ -58,5 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gutter,
   },
   message: { maxWidth: 310 },
-  actions: { gap: spacing.sm, marginTop: spacing.xs, maxWidth: '100%' },
+  actions: { gap: spacing.sm, marginTop: spacing.xs, minWidth: 140, maxWidth: '100%' },
 });

@@ -37,8 +37,8 @@ export function TitleBar({
             variant="title"
             role="heading"
             color="chromeText"
-            maxScale={fontScales.chrome}
-            numberOfLines={2}
+            maxScale={children ? 1 : fontScales.chrome}
+            numberOfLines={1}
           >
             {title}
           </AppText>

@@ -25,7 +25,7 @@ export function Touchable({
         styles.target,
         style,
         pressed && (isScaled ? styles.scaled : styles.dimmed),
-        disabled && styles.disabled,
+        disabled && !pressableProps['aria-busy'] && styles.disabled,
       ]}
       {...pressableProps}
     />

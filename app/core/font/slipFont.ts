@@ -40,8 +40,20 @@ export interface SlipFont {
 
 export type SlipFonts = Record<Typeface, SlipFont>;
 
+/** In `lowMemory` mode, opentype.js applies a variation selector only if its glyph is already decoded. */
+function findVariantGlyph(font: Font, cluster: string): FontGlyph | undefined {
+  const [base, selector = 0, ...marks] = Array.from(
+    cluster,
+    (character) => character.codePointAt(0) as number,
+  );
+  const mapping = font.tables.cmap.varSelectorList[selector]?.nonDefaultUVS?.uvsMappings[base];
+  return mapping && marks.length === 0 ? font.glyphs.get(mapping.glyphID) : undefined;
+}
+
 /** Returns null when the font lacks part of the cluster. */
 function selectFontGlyphs(font: Font, cluster: string): FontGlyph[] | null {
+  const variantGlyph = findVariantGlyph(font, cluster);
+  if (variantGlyph) return [variantGlyph];
   const isSingleCodePoint = countCodePoints(cluster) === 1;
   const fontGlyphs = isSingleCodePoint ? [font.charToGlyph(cluster)] : font.stringToGlyphs(cluster);
   return fontGlyphs.length > 0 && fontGlyphs.every(({ index }) => index !== 0) ? fontGlyphs : null;

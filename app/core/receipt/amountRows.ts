@@ -25,7 +25,7 @@ export interface PrintedAmount {
 
 /** Dates, times, phone numbers, postal codes, rates, counts and negative amounts. */
 const NON_AMOUNTS =
-  /\d+(?:[-/:]\d+)+|\d{4}\.\d{1,2}\.\d{1,2}|[\d.]+ ?[%年月日時分秒点個名枚]|[-▲△]¥?\d[\d,.]*/g;
+  /\d+(?:[-/:]\d+)+|\d+\(\d+\)\d+|\d{4}\.\d{1,2}\.\d{1,2}|[\d.]+ ?[%年月日時分秒点個名枚]|[-▲△]¥?\d[\d,.]*/g;
 /** OCR reads ¥ as a backslash, Y or 半, and a comma as a period or with a space after it. */
 const AMOUNT_PATTERN =
   /([¥￥\\Y半] ?)?(\d{1,3}(?: ?[,.、。] ?\d{3})+(?!\d)|\d+)( ?[.,] ?\d\d(?!\d))?( ?円)?/g;

@@ -43,7 +43,7 @@ const LETTERS = /[A-Za-zぁ-んァ-ヶーｦ-ﾟ一-鿿々]/g;
 const EDGE_DECORATION =
   /^[\s*＊※=＝~〜_|｜・.。、,<＜■□◆◇●○★☆-]+|[\s*＊※=＝~〜_|｜・,:：>＞■□◆◇●○★☆-]+$|\s+[。、]$/g;
 const NAME_LABEL = /^(?:加盟店名?|店舗?名|事業者名|発行者)\s*[:：]?\s*/;
-const TRAILING_PHONE_NUMBER = /\s+(?:TEL\W*|電話\W*)?\(?0\d{1,4}[)-] ?\d{1,4}-\d{4}$/i;
+const TRAILING_PHONE_NUMBER = /(?:\s*(?:TEL|FAX|電話)\W*|\s+)\(?0\d{1,4}[)-] ?\d{1,4}-\d{4}$/i;
 
 const MIN_LETTER_COUNT = 2;
 const MIN_LETTER_RATIO = 0.6;

@@ -3,8 +3,14 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { type FileService, FileWriteError } from '@/interfaces/export.interface';
 
-function getExportsDirectory(): Directory {
-  return new Directory(Paths.cache, 'exports');
+const EXPORTS_DIRECTORY = 'exports';
+export const PRINT_DIRECTORY = 'Print';
+/** The cache directories of this service, expo-print, expo-camera and expo-image-manipulator. */
+const TEMPORARY_DIRECTORIES = [EXPORTS_DIRECTORY, PRINT_DIRECTORY, 'Camera', 'ImageManipulator'];
+
+export function removeCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
 }
 
 function runWrite(fileName: string, write: () => void): void {
@@ -38,7 +44,7 @@ export async function consumeTemporaryFile(uri: string): Promise<Uint8Array> {
 export const fileService: FileService = {
   createFile(fileName) {
     // A directory per export keeps a repeated export from truncating a file that a share target is reading.
-    const file = new File(getExportsDirectory(), randomUUID(), fileName);
+    const file = new File(Paths.cache, EXPORTS_DIRECTORY, randomUUID(), fileName);
     runWrite(fileName, () => file.create({ intermediates: true }));
     return {
       uri: file.uri,
@@ -46,8 +52,5 @@ export const fileService: FileService = {
       remove: () => file.parentDirectory.delete(),
     };
   },
-  removeExportedFiles() {
-    const directory = getExportsDirectory();
-    if (directory.exists) directory.delete();
-  },
+  removeTemporaryFiles: () => TEMPORARY_DIRECTORIES.forEach(removeCacheDirectory),
 };

@@ -2,7 +2,7 @@ import { Orientation, printAsync, printToFileAsync } from 'expo-print';
 
 import { FileWriteError, type PrintService } from '@/interfaces/export.interface';
 
-import { consumeTemporaryFile } from './fileService';
+import { consumeTemporaryFile, PRINT_DIRECTORY, removeCacheDirectory } from './fileService';
 
 /** expo-print's codes for a PDF that could not be written, on iOS and on Android. */
 const WRITE_ERROR_CODES = ['ERR_PDF_SAVING', 'ERR_PDF_WRITE'];
@@ -21,6 +21,8 @@ export const printService: PrintService = {
       const { uri } = await printToFileAsync({ html, width, height, margins: NO_MARGINS, textZoom: 100 });
       return await consumeTemporaryFile(uri);
     } catch (error) {
+      // expo-print leaves its partial file behind.
+      removeCacheDirectory(PRINT_DIRECTORY);
       throw hasErrorCode(error, WRITE_ERROR_CODES) ? new FileWriteError('the temporary PDF', error) : error;
     }
   },

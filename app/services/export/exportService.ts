@@ -3,13 +3,15 @@ import { Mutex } from 'async-mutex';
 import { concatenateBytes } from '@/core/export/bytes';
 import { exceedsExportLimit, type ExportPlan, MAX_EXPORT_SLIP_COUNT } from '@/core/export/exportPlan';
 import { createZipEncoder } from '@/core/export/zip';
-import type { WritableFile } from '@/interfaces/export.interface';
-import type { AppServices } from '@/interfaces/services.interface';
+import type { FileService, WritableFile } from '@/interfaces/export.interface';
 
 import { createDocumentRenderer, type DocumentRenderer, type RenderServices } from './documentRenderers';
 import { createProgressTracker } from './progress';
 
-export type ExportServices = RenderServices & Pick<AppServices, 'files' | 'getCurrentTime'>;
+export interface ExportServices extends RenderServices {
+  files: Pick<FileService, 'createFile'>;
+  getCurrentTime(): Date;
+}
 
 interface ExportControl {
   signal: AbortSignal;
