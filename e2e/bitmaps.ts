@@ -1,8 +1,12 @@
 /** The form's blue and the entries' black are below this in the green channel. Tints and cut lines are above it. */
 const INK_THRESHOLD = 170;
 
-export function isInk({ width, data }, x, y) {
-  return data[4 * (y * width + x) + 1] < INK_THRESHOLD;
+/** Renderers differ in how dark they draw a hairline, so a dark pixel may match a faint one. */
+const DARK_THRESHOLD = 100;
+const FAINT_THRESHOLD = 215;
+
+export function isInk({ width, data }, x, y, threshold = INK_THRESHOLD) {
+  return data[4 * (y * width + x) + 1] < threshold;
 }
 
 function createRange(start, end) {
@@ -69,8 +73,12 @@ export function countUnmatchedPixels(source, target) {
   let count = 0;
   for (let y = 2; y < Math.min(source.height, target.height) - 2; y++) {
     for (let x = 2; x < Math.min(source.width, target.width) - 2; x++) {
-      const isDark = source.data[4 * (y * source.width + x) + 1] < 100;
-      if (isDark && !offsets.some((dy) => offsets.some((dx) => isInk(target, x + dx, y + dy)))) count++;
+      const isDark = isInk(source, x, y, DARK_THRESHOLD);
+      if (
+        isDark &&
+        !offsets.some((dy) => offsets.some((dx) => isInk(target, x + dx, y + dy, FAINT_THRESHOLD)))
+      )
+        count++;
     }
   }
   return count;

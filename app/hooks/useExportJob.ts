@@ -10,7 +10,7 @@ import { writeExportFile } from '@/services/export/exportService';
 import { type RasterRequest, useRasterizer } from './useRasterizer';
 import { useToast } from './useToast';
 
-export type ExportDestination = 'share' | 'print';
+type ExportDestination = 'share' | 'print';
 
 interface ExportJob {
   /** Null while no export runs. */

@@ -7,7 +7,7 @@ import { useServices } from '@/providers/EnvironmentContext';
 
 import { useAppStateChange } from './useAppStateChange';
 
-export type CameraStatus = 'asking' | 'denied' | 'unavailable' | 'starting' | 'ready' | 'reading';
+type CameraStatus = 'asking' | 'denied' | 'unavailable' | 'starting' | 'ready' | 'reading';
 
 export type ScanOutcome =
   { kind: 'unreadable' | 'failed' } | { kind: 'result'; candidates: ReceiptCandidates };

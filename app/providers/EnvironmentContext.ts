@@ -6,7 +6,7 @@ import type { Messages } from '@/locales/en';
 
 import { createRequiredContext } from './createRequiredContext';
 
-export interface DevicePreferences {
+interface DevicePreferences {
   language: Language;
   /** The system text size, where 1 is the default. */
   fontScale: number;
@@ -17,7 +17,9 @@ export interface Environment extends DevicePreferences {
   views: NativeViews;
 }
 
-export const [EnvironmentContext, useEnvironment] = createRequiredContext<Environment>('EnvironmentContext');
+const [EnvironmentContext, useEnvironment] = createRequiredContext<Environment>('EnvironmentContext');
+
+export { EnvironmentContext };
 
 export function useServices(): AppServices {
   return useEnvironment().services;

@@ -4,10 +4,10 @@ import { DEFAULT_STAMP_TITLES } from '@/core/slip/stamps';
 
 import { stampCountSchema, stampTitlesSchema, typefaceSchema } from './slipSchema';
 
-export const pageSizeSchema = z.enum(['slip', 'A5', 'A4']);
+const pageSizeSchema = z.enum(['slip', 'A5', 'A4']);
 export const librarySortSchema = z.enum(['name', 'edited', 'number']);
 export const exportFormatSchema = z.enum(['pdf', 'png', 'svg', 'csv']);
-export const exportLayoutSchema = z.enum(['single', 'a4x2', 'a4x4']);
+const exportLayoutSchema = z.enum(['single', 'a4x2', 'a4x4']);
 export const exportBundlingSchema = z.enum(['oneFile', 'zip']);
 
 const exportOptionsSchema = z.object({

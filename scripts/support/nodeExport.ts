@@ -23,7 +23,7 @@ interface ExportedFile {
   printHtml: string;
 }
 
-export async function printHtmlToPdf(page: Page, html: string): Promise<Buffer> {
+async function printHtmlToPdf(page: Page, html: string): Promise<Buffer> {
   await page.setContent(html);
   return page.pdf({ preferCSSPageSize: true });
 }

@@ -4,7 +4,7 @@ import { G } from 'react-native-svg';
 import { getStackedRect, layoutCutLines, type PageSet } from '@/core/layout/pageLayout';
 
 import { Drawing } from './Drawing';
-import { renderElements } from './ElementPath';
+import { renderElements } from './renderElements';
 import { SlipPaths } from './SlipPaths';
 
 export function PagesDrawing({ pageSet }: { pageSet: PageSet }): ReactElement {

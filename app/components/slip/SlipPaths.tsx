@@ -4,7 +4,7 @@ import { layoutSlip } from '@/core/layout/slipLayout';
 import { useSlipFonts } from '@/providers/DataContext';
 import type { PrintableSlip } from '@/schemas/slipSchema';
 
-import { renderElements } from './ElementPath';
+import { renderElements } from './renderElements';
 
 /** The content of a slip, in slip units, for use inside a `Drawing`. */
 export const SlipPaths = memo(function SlipPaths({ slip }: { slip: PrintableSlip }): ReactElement[] {

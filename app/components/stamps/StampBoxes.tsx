@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Drawing } from '@/components/slip/Drawing';
-import { renderElements } from '@/components/slip/ElementPath';
+import { renderElements } from '@/components/slip/renderElements';
 import { AppText } from '@/components/ui/AppText';
 import { colors, slipColors } from '@/constants/colors';
 import { ANIMATION_DURATION_MS, radii, spacing } from '@/constants/theme';

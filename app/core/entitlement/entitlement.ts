@@ -6,7 +6,7 @@ import { type LibraryIndex, MAX_STORED_SLIP_COUNT } from '../library/libraryInde
 import { countLiveSlips } from '../library/queries';
 
 export const FREE_SLIP_LIMIT = 20;
-export const OFFLINE_GRACE_DAYS = 7;
+const OFFLINE_GRACE_DAYS = 7;
 
 /** `unverified` is an unexpired purchase that the store has not confirmed within the grace period. */
 export type ProStatus = 'free' | 'pro' | 'unverified';

@@ -16,7 +16,7 @@ const MIME_TYPES: Record<ExportFormat | 'zip', string> = {
 };
 
 /** One PDF, PNG, SVG or CSV file. */
-export interface ExportDocument {
+interface ExportDocument {
   fileName: string;
   slips: PrintableSlip[];
 }

@@ -4,7 +4,7 @@ import { concatenateBytes } from './bytes';
 import type { Size } from '../layout/elements';
 import { UNITS_PER_INCH } from '../layout/geometry';
 
-export const MAX_PNG_DPI = 300;
+const MAX_PNG_DPI = 300;
 export const MIN_PNG_DPI = 150;
 /** iOS captures a blank image near 8,200 px. */
 const MAX_PNG_SIDE_PX = 8000;

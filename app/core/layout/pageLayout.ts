@@ -21,7 +21,7 @@ export interface PageFormat extends Size {
   margin: number;
 }
 
-export interface SlipPlacement {
+interface SlipPlacement {
   slip: PrintableSlip;
   /** Maps slip units to page units. */
   transform: string;

@@ -16,7 +16,7 @@ import type { SlipFont } from '../font/slipFont';
 import { getVisibleStampTitles, type StampConfig } from '../slip/stamps';
 
 export const STAMP_BOX_SIZE = 180;
-export const STAMP_TITLE_HEIGHT = 45;
+const STAMP_TITLE_HEIGHT = 45;
 const TITLE_FONT_SIZE = 28;
 
 /** Returns the title strips and squares of `stampCount` boxes. */

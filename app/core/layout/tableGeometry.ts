@@ -5,7 +5,7 @@ import { MAX_LINE_COUNT } from '../slip/limits';
 type Column = Pick<Rect, 'x' | 'width'>;
 export type Row = Pick<Rect, 'y' | 'height'>;
 
-export function getRight({ x, width }: Column): number {
+function getRight({ x, width }: Column): number {
   return x + width;
 }
 

@@ -14,7 +14,7 @@ import {
  * deleted earlier. The functions here take selections of batch roots.
  */
 
-export const TRASH_RETENTION_DAYS = 30;
+const TRASH_RETENTION_DAYS = 30;
 
 export function getDaysLeft(deletedAt: number, now: Date): number {
   const elapsedDays = Math.floor(Math.max(0, now.getTime() - deletedAt) / millisecondsInDay);

@@ -1,7 +1,7 @@
 import { MAX_LINE_AMOUNT } from './limits';
 import { toHalfWidthAscii } from '../text/characterWidth';
 
-export type AmountErrorReason = 'negative' | 'fractional' | 'tooLarge' | 'notNumeric';
+type AmountErrorReason = 'negative' | 'fractional' | 'tooLarge' | 'notNumeric';
 
 export type AmountInput =
   | { status: 'valid'; amount: number }

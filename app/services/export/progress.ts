@@ -1,12 +1,6 @@
 /** The longest time that an export holds the JavaScript thread between two slips. */
 const TIME_SLICE_MS = 30;
 
-export class ExportCancelledError extends Error {
-  constructor(completedSlipCount: number) {
-    super(`export was cancelled after ${completedSlipCount} slips`);
-  }
-}
-
 /** Adds `slipCount` to the progress, yields to the UI when the time slice has ended, and throws once cancelled. */
 export type AdvanceProgress = (slipCount: number) => Promise<void>;
 
@@ -23,6 +17,6 @@ export function createProgressTracker(
       await new Promise((resolve) => setTimeout(resolve));
       sliceEndTime = performance.now() + TIME_SLICE_MS;
     }
-    if (signal.aborted) throw new ExportCancelledError(completedSlipCount);
+    if (signal.aborted) throw new Error(`export was cancelled after ${completedSlipCount} slips`);
   };
 }

@@ -13,7 +13,7 @@ interface ElementPathProps {
 }
 
 /** Memoized by value, so a keystroke sends only the changed text line to the native view. */
-export const ElementPath = memo(
+const ElementPath = memo(
   function ElementPath({ element }: ElementPathProps): ReactElement {
     const { key, fill } = element;
     if (element.kind === 'text') {
