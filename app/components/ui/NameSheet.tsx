@@ -1,12 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 
+import { ANIMATION_DURATION_MS } from '@/constants/theme';
 import { validateName } from '@/core/library/names';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { useMessages } from '@/providers/EnvironmentContext';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
-import { TextField } from './TextField';
+import { TextField, type TextFieldHandle } from './TextField';
 
 interface NameSheetProps {
   title: string;
@@ -34,6 +35,13 @@ export function NameSheet({
   const [name, setName] = useState(initialName);
   const [errorMessage, setErrorMessage] = useState<string>();
   const runSingleFlight = useSingleFlight();
+  const fieldRef = useRef<TextFieldHandle>(null);
+
+  // The field is off screen until the sheet has slid in.
+  useEffect(() => {
+    const timer = setTimeout(() => fieldRef.current?.focus(), ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function handleChangeText(text: string): void {
     setName(text);
@@ -51,11 +59,11 @@ export function NameSheet({
   return (
     <Sheet title={title} footer={<Button label={submitLabel} onPress={handleSubmit} />} onClose={onClose}>
       <TextField
+        ref={fieldRef}
         label={fieldLabel}
         value={name}
         lengthLimit={lengthLimit}
         errorMessage={errorMessage}
-        autoFocus
         returnKeyType="done"
         onChangeText={handleChangeText}
         onSubmitEditing={handleSubmit}

@@ -1,5 +1,14 @@
-import { type ReactElement, type ReactNode, type Ref, useContext, useEffect, useRef } from 'react';
 import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import {
+  Pressable,
   type StyleProp,
   StyleSheet,
   TextInput,
@@ -22,11 +31,13 @@ import { FocusedFieldContext } from './FormScrollView';
 /** The counter appears when this few code points remain. */
 const COUNTER_THRESHOLD = 10;
 
+export type TextFieldHandle = Pick<TextInput, 'focus'>;
+
 export interface TextFieldProps extends Omit<
   TextInputProps,
   'defaultValue' | 'maxLength' | 'onBlur' | 'style'
 > {
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextFieldHandle>;
   label: string;
   /** The text left of the input. Defaults to `label`. */
   prefix?: string;
@@ -46,6 +57,7 @@ export interface TextFieldProps extends Omit<
 }
 
 export function TextField({
+  ref,
   label,
   prefix = label,
   value,
@@ -65,12 +77,16 @@ export function TextField({
   const { field } = useMessages();
   const input = useUncontrolledText(value);
   const containerRef = useRef<View>(null);
+  const inputRef = useRef<TextInput>(null);
   const setFocusedField = useContext(FocusedFieldContext);
   const fontSize =
     typography[isAmount ? 'title' : 'body'].fontSize *
     useFontScale(isAmount ? fontScales.chrome : fontScales.max);
   const length = countCodePoints(value);
   const shownError = length > lengthLimit ? field.tooLong(lengthLimit) : errorMessage;
+
+  const focusInput = (): void => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({ focus: focusInput }));
 
   useEffect(() => {
     if (!input.isFocused) return undefined;
@@ -90,7 +106,10 @@ export function TextField({
 
   return (
     <View ref={containerRef} collapsable={false} style={style}>
-      <View
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={focusInput}
         style={[
           fieldStyles.frame,
           input.isFocused && fieldStyles.focused,
@@ -110,6 +129,7 @@ export function TextField({
         )}
         <TextInput
           key={input.mountCount}
+          ref={inputRef}
           aria-label={label}
           defaultValue={input.initialText}
           autoFocus={autoFocus && input.mountCount === 0}
@@ -133,7 +153,7 @@ export function TextField({
           </AppText>
         )}
         {accessory && <View style={styles.accessory}>{accessory}</View>}
-      </View>
+      </Pressable>
       <FieldMessage errorMessage={shownError} warningMessage={warningMessage} />
     </View>
   );
