@@ -11,11 +11,12 @@ import {
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { SAMPLE_RECEIPTS } from './samples/receipts';
-import type { Switches } from './switches';
+import { type Switches, throwIfSwitchedOn } from './switches';
 
 /** Returns a camera that is pointed at a sample receipt. Tapping it shows the next receipt. */
 export function createFakeCamera(switches: Switches): ComponentType<CameraProps> {
   return function FakeCamera({ ref, isTorchOn, onReady, onError }: CameraProps): ReactElement {
+    throwIfSwitchedOn(switches, 'cameraThrows');
     const [receiptIndex, setReceiptIndex] = useState(0);
     const { uri, headings, rows } = SAMPLE_RECEIPTS[receiptIndex];
     const reportStartup = useEffectEvent(() => (switches.cameraUnavailable ? onError() : onReady()));

@@ -16,6 +16,7 @@ export const SWITCH_LABELS = {
   cameraPromptSlow: 'Camera: prompt stays open',
   cameraDenied: 'Camera: permission denied',
   cameraUnavailable: 'Camera: unavailable',
+  cameraThrows: 'Camera: render error',
   recognitionSlow: 'Scan: slow',
   recognitionEmpty: 'Scan: nothing readable',
   recognitionFails: 'Scan: recognition fails',

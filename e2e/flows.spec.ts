@@ -49,6 +49,14 @@ test('a folder is created, deleted and restored with its slip', async ({ app, pa
   await expect(app.getControl('button', '1月, 1 slip · ¥880')).toBeVisible();
 });
 
+test('the folder name field takes the focus', async ({ app }) => {
+  await app.launchApp();
+
+  await app.pressButton('New folder');
+
+  await expect(app.getControl('textbox', 'Folder name')).toBeFocused();
+});
+
 test('a list item is dragged to a new position', async ({ app, page }) => {
   await app.launchApp({ sample: 'month' });
   await app.pressButton('Lists');

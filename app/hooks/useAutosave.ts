@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAppStateChange } from './useAppStateChange';
@@ -13,14 +14,17 @@ export interface Autosave {
   flushChanges(): Promise<boolean>;
 }
 
-/** Saves `value` after a pause, on backgrounding and on unmount, and retries after a failure. */
+/**
+ * Saves `value` after a pause, on backgrounding and on unmount, and retries after a failure.
+ * `saveValue` must skip a value that is already stored.
+ */
 export function useAutosave<Value>(value: Value, saveValue: (value: Value) => Promise<void>): Autosave {
   const [savedValue, setSavedValue] = useState(value);
   const [failureCount, setFailureCount] = useState(0);
-  const isDirty = value !== savedValue;
+  const isDirty = !dequal(value, savedValue);
 
+  // It saves even a clean value, because an earlier save of another value can still be in flight.
   async function flushChanges(): Promise<boolean> {
-    if (!isDirty) return true;
     try {
       await saveValue(value);
     } catch {
@@ -35,13 +39,13 @@ export function useAutosave<Value>(value: Value, saveValue: (value: Value) => Pr
   const flushLatestChanges = useEffectEvent(flushChanges);
 
   useEffect(() => {
-    if (value === savedValue) return undefined;
+    if (!isDirty) return undefined;
     const timer = setTimeout(
       () => void flushLatestChanges(),
       failureCount > 0 ? RETRY_DELAY_MS : AUTOSAVE_DELAY_MS,
     );
     return () => clearTimeout(timer);
-  }, [value, savedValue, failureCount]);
+  }, [value, isDirty, failureCount]);
 
   useEffect(() => () => void flushLatestChanges(), []);
 

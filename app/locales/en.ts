@@ -185,7 +185,7 @@ export const en = {
     firstPage: 'First page',
     csvEncoding: 'UTF-8 with BOM',
     csvHint: 'One row per detail line, for spreadsheets and accounting software.',
-    actualSizeHint: 'Print at actual size (100%).',
+    actualSizeHint: 'Print at actual size (100%), single-sided.',
     zipOfPagesHint: 'Too many pages for one image: you’ll get a ZIP with one PNG per page.',
     overLimit: (limit: string): string =>
       `PDF, PNG and SVG take up to ${limit} slips at a time. Select fewer, or choose CSV.`,

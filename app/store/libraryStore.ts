@@ -26,8 +26,7 @@ export interface LibraryStore {
   /** The only way to create a slip, and so the only check of the limits. */
   createSlip(content: SlipContent, folderId: FolderId): Promise<CreationResult>;
   saveSlip(slipNumber: number, content: SlipContent): Promise<void>;
-  /** Resolves to the new folder's id. */
-  createFolder(name: string, parentId: FolderId): Promise<string>;
+  createFolder(name: string, parentId: FolderId): Promise<void>;
   renameFolder(folderId: string, name: string): Promise<void>;
   moveItems(selection: ItemSelection, targetId: FolderId): Promise<void>;
   trashItems(selection: ItemSelection): Promise<void>;
@@ -110,7 +109,6 @@ export function createLibraryStore(
       await commitIndex((index) =>
         setFolder(index, { id, name, parentId, createdAt, updatedAt: createdAt, deletedAt: null }),
       );
-      return id;
     },
     renameFolder: (folderId, name) =>
       commitIndex((index) =>

@@ -2,6 +2,16 @@ import { NEWEST_SLIP, type Scene } from './scene';
 
 export const LIBRARY_SCENES: Scene[] = [
   {
+    switches: ['cameraThrows'],
+    steps: {
+      'render-error': (app, { scan }) => app.pressButton(NEWEST_SLIP, scan.title),
+      async 'library-newer-version'(app, { common }) {
+        await app.page.evaluate(() => localStorage.setItem('settings', '{"schemaVersion":2}'));
+        await app.pressButton(common.retry);
+      },
+    },
+  },
+  {
     switches: ['storageReadSlow'],
     steps: {
       'library-loading': (app, { common }) => app.getControl('progressbar', common.loading).waitFor(),

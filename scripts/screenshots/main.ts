@@ -30,10 +30,6 @@ async function captureScene(
   scene: Scene,
 ): Promise<void> {
   const page = await browser.newPage({ viewport: variant.viewport, deviceScaleFactor: 2 });
-  page.on(
-    'console',
-    (message) => ['warning', 'error'].includes(message.type()) && console.warn(message.text()),
-  );
   page.on('pageerror', console.error);
   const app = new AppDriver(page, url, variant.language);
   await app.launchApp({ sample: variant.sample, fontScale: variant.fontScale, ...scene });

@@ -76,6 +76,10 @@ describe('an invalid amount', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('An amount can’t be negative.');
   });
 
+  it('is announced to a screen reader', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('An amount can’t be negative.');
+  });
+
   it('blocks Export', async () => {
     await pressButton('Export');
 

@@ -210,14 +210,9 @@ it.each([
 });
 
 it('recovers from a render error through Retry', async () => {
-  const app = await launchApp(nestedData);
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const clock = jest.spyOn(app.services, 'getCurrentTime').mockImplementation(() => {
-    throw new Error('injected fault');
-  });
-  await pressButton('Settings');
-  clock.mockRestore();
-  consoleError.mockRestore();
+  await launchApp({ ...nestedData, switches: { cameraThrows: true } });
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await pressButton(/^No\. 12 /, 'Scan a receipt');
 
   await pressButton('Retry');
 

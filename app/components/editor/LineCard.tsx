@@ -50,6 +50,7 @@ export const LineCard = memo(function LineCard({
   const isStacked = useIsLargeText();
   const amountInput = parseAmountInput(line.amountText);
   const descriptionFieldId = `${line.key}.description`;
+  // Applied as `width`, because Yoga keeps a mounted node's first `flexBasis`.
   const amountWidth = Math.max(
     MIN_FIELD_WIDTH,
     AMOUNT_FRAME_WIDTH + line.amountText.length * AMOUNT_CHARACTER_WIDTH,
@@ -63,7 +64,7 @@ export const LineCard = memo(function LineCard({
           placeholder={editor.accountPlaceholder}
           value={line.accountTitle}
           onPress={() => onChooseAccount(line.key)}
-          style={[styles.wrappingField, { flexBasis: isStacked ? '100%' : MIN_FIELD_WIDTH }]}
+          style={[styles.wrappingField, { width: isStacked ? '100%' : MIN_FIELD_WIDTH }]}
         />
         <TextField
           ref={fieldFocus.registerField(line.key)}
@@ -79,7 +80,7 @@ export const LineCard = memo(function LineCard({
           onChangeText={(amountText) => updateDraft((draft) => updateLine(draft, line.key, { amountText }))}
           onBlur={() => updateDraft((draft) => formatLineAmount(draft, line.key))}
           onSubmitEditing={() => fieldFocus.focusField(descriptionFieldId)}
-          style={[styles.wrappingField, { flexBasis: isStacked ? '100%' : amountWidth }]}
+          style={[styles.wrappingField, { width: isStacked ? '100%' : amountWidth }]}
         />
       </View>
       <FieldMessage

@@ -73,7 +73,7 @@ export function PrintedSizePanel({
           <SegmentedControl label={stamps.paper} options={stamps.papers} value={paper} onChange={setPaper} />
           <View style={styles.result}>
             <Icon name="checkmark-circle" size={17} color="accentText" />
-            <AppText variant="label" color="accentText" aria-live="polite" style={styles.resultText}>
+            <AppText variant="label" color="accentText" style={styles.resultText}>
               {stamps.sealFits(printedSizeMm, SEAL_DIAMETER_MM)}
             </AppText>
           </View>

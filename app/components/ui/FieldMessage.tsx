@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
@@ -12,11 +12,16 @@ interface FieldMessageProps {
 
 export function FieldMessage({ errorMessage, warningMessage }: FieldMessageProps): ReactElement | null {
   const message = errorMessage ?? warningMessage;
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <AppText
       role="alert"
-      aria-live="polite"
       variant="caption"
       color={errorMessage ? 'danger' : 'secondaryText'}
       style={styles.message}

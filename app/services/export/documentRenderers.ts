@@ -55,6 +55,8 @@ function createSvgRenderer({ plan, fonts, advanceProgress }: RenderContext): Doc
 
 function createPngRenderer({ plan, rasterizePages, advanceProgress }: RenderContext): DocumentRenderer {
   return async (slips, writeBytes) => {
+    // After a cancellation the capture view can be unmounted, and `rasterizePages` would never settle.
+    await advanceProgress(0);
     const pageSet = layoutPages(slips, plan.pageSet.format);
     writeBytes(setPngDpi(await rasterizePages(pageSet), getPngDpi(getStackedRect(pageSet))));
     await advanceProgress(slips.length);
