@@ -10,7 +10,7 @@ import { createBlankContent } from '@/core/slip/slipContent';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useSettings } from '@/providers/DataContext';
-import { useMessages, useServices } from '@/providers/EnvironmentContext';
+import { useIsLargeText, useMessages, useServices } from '@/providers/EnvironmentContext';
 
 interface LibraryEmptyStateProps {
   isRoot: boolean;
@@ -21,13 +21,18 @@ export function LibraryEmptyState({ isRoot, onCreateSlip }: LibraryEmptyStatePro
   const { library } = useMessages();
   const { getCurrentTime } = useServices();
   const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const nextSlip = {
     ...createBlankContent(useSettings(), getCurrentTime()),
     number: useLibrary().index.nextSlipNumber,
   };
   return (
     <StatusView
-      illustration={<SlipPaper slip={nextSlip} style={[styles.slip, isShortWindow && styles.smallSlip]} />}
+      illustration={
+        isShortWindow && isLargeText ? undefined : (
+          <SlipPaper slip={nextSlip} style={[styles.slip, isShortWindow && styles.smallSlip]} />
+        )
+      }
       title={library.emptyTitle}
       message={isRoot ? library.emptyMessage : library.emptyFolderMessage}
     >

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { ControlGroup } from '@/components/ui/ControlGroup';
 import { Icon } from '@/components/ui/Icon';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { colors } from '@/constants/colors';
@@ -68,17 +69,15 @@ export function PrintedSizePanel({
         raisedRole={selectedRole}
         renderBoxOverlay={renderBoxOverlay}
       />
-      {config.stampCount > 0 && (
-        <>
-          <SegmentedControl label={stamps.paper} options={stamps.papers} value={paper} onChange={setPaper} />
-          <View style={styles.result}>
-            <Icon name="checkmark-circle" size={17} color="accentText" />
-            <AppText variant="label" color="accentText" style={styles.resultText}>
-              {stamps.sealFits(printedSizeMm, SEAL_DIAMETER_MM)}
-            </AppText>
-          </View>
-        </>
-      )}
+      <ControlGroup isDisabled={config.stampCount === 0}>
+        <SegmentedControl label={stamps.paper} options={stamps.papers} value={paper} onChange={setPaper} />
+        <View style={styles.result}>
+          <Icon name="checkmark-circle" size={17} color="accentText" />
+          <AppText variant="label" color="accentText" style={styles.resultText}>
+            {stamps.sealFits(printedSizeMm, SEAL_DIAMETER_MM)}
+          </AppText>
+        </View>
+      </ControlGroup>
     </View>
   );
 }

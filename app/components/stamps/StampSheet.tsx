@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ControlGroup } from '@/components/ui/ControlGroup';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
 import {
@@ -67,14 +68,14 @@ export function StampSheet({
       <SectionTitle title={stamps.count}>
         <StampStepper config={config} onChange={(stampCount) => onChange({ stampCount })} />
       </SectionTitle>
-      {config.stampCount > 0 && (
+      <ControlGroup isDisabled={config.stampCount === 0}>
         <StampTitleEditor
           config={config}
           typeface={typeface}
           role={selectedRole}
           onChange={(stampTitles) => onChange({ stampTitles })}
         />
-      )}
+      </ControlGroup>
     </Sheet>
   );
 }

@@ -47,6 +47,7 @@ export function StampTitleEditor({
           value={title}
           lengthLimit={TEXT_LIMITS.stampTitle}
           warningMessage={useGlyphWarning(title, typeface)}
+          editable={stampCount > 0}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
           onChangeText={setTitle}

@@ -12,7 +12,7 @@ const MAX_FONT_SCALE = 1.4;
 
 interface StatusViewProps {
   /** An icon name, or a picture. */
-  illustration: IconName | ReactElement;
+  illustration?: IconName | ReactElement;
   title: string;
   message: string;
   isOnChrome?: boolean;
@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     paddingVertical: spacing.gutter,
   },
-  message: { maxWidth: 310 },
+  message: { maxWidth: 310, marginHorizontal: spacing.sm },
   actions: { gap: spacing.sm, marginTop: spacing.xs, minWidth: 140, maxWidth: '100%' },
 });

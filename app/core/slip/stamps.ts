@@ -56,7 +56,7 @@ export function getStampRoles(stampCount: number): readonly StampRole[] {
 }
 
 export function getStampPosition(role: StampRole, stampCount: number): StampPosition {
-  return stampCount === 1 ? 'only' : POSITIONS_BY_ROLE[role];
+  return stampCount <= 1 ? 'only' : POSITIONS_BY_ROLE[role];
 }
 
 export function getVisibleStampTitles({ stampCount, stampTitles }: StampConfig): string[] {
