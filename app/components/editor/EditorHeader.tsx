@@ -7,7 +7,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TitleBar } from '@/components/ui/TitleBar';
 import type { ColorName } from '@/constants/colors';
 import type { SaveStatus } from '@/hooks/useAutosave';
-import { useFontScale, useMessages } from '@/providers/EnvironmentContext';
+import { useIsNarrowWindow } from '@/hooks/useWindowClass';
+import { useMessages } from '@/providers/EnvironmentContext';
 
 const STATUS_ICONS: Record<SaveStatus, { name: IconName; color: ColorName }> = {
   saved: { name: 'checkmark-circle', color: 'accent' },
@@ -31,7 +32,7 @@ export function EditorHeader({
   onExport,
 }: EditorHeaderProps): ReactElement {
   const { common, editor, scan } = useMessages();
-  const hasRoomForLabel = useFontScale() <= 1.15;
+  const hasRoomForLabel = !useIsNarrowWindow();
   const subtitle = (
     <>
       <Icon {...STATUS_ICONS[saveStatus]} size={12} /> {editor.saveStatus[saveStatus]}

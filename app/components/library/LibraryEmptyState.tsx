@@ -7,8 +7,8 @@ import { StatusView } from '@/components/ui/StatusView';
 import { shadows } from '@/constants/colors';
 import { spacing } from '@/constants/theme';
 import { createBlankContent } from '@/core/slip/slipContent';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLibrary } from '@/hooks/useLibrary';
+import { useIsShortWindow } from '@/hooks/useWindowClass';
 import { useSettings } from '@/providers/DataContext';
 import { useIsLargeText, useMessages, useServices } from '@/providers/EnvironmentContext';
 

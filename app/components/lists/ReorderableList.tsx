@@ -24,7 +24,7 @@ interface ReorderableListProps {
 export function ReorderableList({ list, emptyState, footer, onRename }: ReorderableListProps): ReactElement {
   const { playHaptic } = useServices();
   const [isDragging, setIsDragging] = useState(false);
-  // draggable-flatlist resets its drag state only when the keys change, so a drop in place renews every key.
+  // draggable-flatlist resets its drag state only when the keys change, so an unmoved drop renews them.
   const [keyGeneration, setKeyGeneration] = useState(0);
 
   function handleDragBegin(): void {

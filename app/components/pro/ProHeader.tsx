@@ -7,8 +7,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { fontScales, spacing } from '@/constants/theme';
 import { FREE_SLIP_LIMIT } from '@/core/entitlement/entitlement';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { Usage } from '@/hooks/useUsage';
+import { useIsShortWindow } from '@/hooks/useWindowClass';
 import { useIsLargeText, useMessages } from '@/providers/EnvironmentContext';
 
 import { UsageMeter } from './UsageMeter';

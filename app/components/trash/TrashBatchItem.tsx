@@ -11,8 +11,9 @@ import { getDaysLeft } from '@/core/library/trash';
 import type { TrashBatchRow } from '@/core/library/trashRows';
 import { formatYen, getSlipTotal } from '@/core/slip/amounts';
 import type { TrashActions } from '@/hooks/useTrashActions';
+import { useIsNarrowWindow } from '@/hooks/useWindowClass';
 import { describePayee, describeTrashBatch } from '@/locales/descriptions';
-import { useIsLargeText, useMessages, useServices } from '@/providers/EnvironmentContext';
+import { useMessages, useServices } from '@/providers/EnvironmentContext';
 
 const URGENT_DAYS_LEFT = 3;
 
@@ -24,7 +25,7 @@ interface TrashBatchItemProps {
 export function TrashBatchItem({ batch, actions }: TrashBatchItemProps): ReactElement {
   const messages = useMessages();
   const { common, trash } = messages;
-  const isStacked = useIsLargeText();
+  const isStacked = useIsNarrowWindow();
   const daysLeft = getDaysLeft(batch.deletedAt, useServices().getCurrentTime());
   const name = describeTrashBatch(batch, messages);
   const isSlip = batch.kind === 'slipBatch';

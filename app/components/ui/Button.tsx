@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: 28,
     paddingVertical: spacing.xs,
   },
-  large: { minHeight: 56, paddingHorizontal: 20, gap: spacing.sm },
+  large: { minHeight: 56, paddingHorizontal: spacing.gutter, gap: 6 },
   small: { paddingHorizontal: 14, gap: 6 },
   outline: { borderWidth: 1, borderColor: colors.text },
   label: { flexShrink: 1 },

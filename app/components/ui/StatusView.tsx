@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gutter,
   },
   message: { maxWidth: 310, marginHorizontal: spacing.sm },
-  actions: { gap: spacing.sm, marginTop: spacing.xs, minWidth: 140, maxWidth: '100%' },
+  actions: { gap: spacing.sm, marginTop: spacing.xs, minWidth: 180, maxWidth: '100%' },
 });

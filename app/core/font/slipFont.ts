@@ -11,7 +11,7 @@ export const UNITS_PER_EM = 1000;
 export const EM_CENTER_EM = 0.38;
 
 const REPLACEMENT_CHARACTER = '〓';
-/** A base with its combining marks, variation selectors and emoji modifiers. Hermes lacks Intl.Segmenter. */
+/** A base with its combining marks, variation selectors and emoji modifiers. Hermes has no segmenter. */
 const CLUSTER_PATTERN = /[^](?:\p{M}|[\u{1F3FB}-\u{1F3FF}]|\u200D\p{So})*/gu;
 const INVISIBLE_PATTERN = /^[\p{Cc}\p{Cf}]/u;
 /** Tabs, line breaks and typographic spaces, which print as U+0020. */
