@@ -35,6 +35,15 @@ describe('the total', () => {
     },
   );
 
+  it.each([-24, 24])('is on the row of its label when a tilt shifts the amounts by %d px', (offsetY) => {
+    const labels = ['前回分', '合計', '次回分'].map((text, index) => createLine(text, 0, 30 * index));
+    const amounts = ['9,000', '1,280', '8,000'].map((text, index) =>
+      createLine(text, 300, 30 * index + offsetY),
+    );
+
+    expect(extractReceiptCandidates([...labels, ...amounts]).amountCandidates[0]).toBe(1280);
+  });
+
   it('follows a label that is split into one line per character', () => {
     expect(extractFromTexts(['文具', '¥9,000', '合', '計', '¥1,280']).amountCandidates[0]).toBe(1280);
   });

@@ -17,7 +17,7 @@ const NON_PAYEE_PATTERNS = {
   dateOrTime: /\d[年/]\d|\d月\d|\d[:時]\d/,
   recordField: /番号|通番|No\W?(?:\d|$)|[:#]|レジ\d|担当|責任|営業時間|取引|支払|内訳/i,
   customer: /(?:様|御中|殿)$|お客様/,
-  amount: /[¥￥\\]\d|\d円|\d[,.]\d\d|[合小現]計|金額|消費税|税率|預り|お釣|TOTAL/i,
+  amount: /[¥￥\\]\d|\d円|\d[,.]\d\d|[合小現]計|金額|消費税|税率|預り|お釣|ポイント|TOTAL/i,
 };
 
 /** What a name's wording adds to its score. */

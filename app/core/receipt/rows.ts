@@ -17,6 +17,8 @@ export const CELL_SEPARATOR = '  ';
 
 /** Two lines share a row when their centres are closer than this part of the smaller line's height. */
 const MAX_CENTER_DISTANCE_RATIO = 0.6;
+/** Tilts of up to about 5°, smallest first. */
+const SKEW_SLOPES = [0, 0.03, -0.03, 0.06, -0.06, 0.09, -0.09];
 /** A number with at most a currency mark, a bracket and a tax mark around it. */
 const VALUE_LINE = /^[\s(（*※¥￥\\Y半-]*[\d０-９][\d０-９,.，．\s]*[円軽内外*※)）\s-]*$/;
 const IDENTIFIER_LINE = /\d{8}|^0\d/;
@@ -49,6 +51,19 @@ function joinByFrames(lines: readonly FramedLine[]): string[] {
       .map(({ text }) => text)
       .join(CELL_SEPARATOR),
   );
+}
+
+/** The slope that undoes a photo's tilt aligns the most lines, and so gives the fewest rows. */
+function joinByDeskewedFrames(lines: readonly FramedLine[]): string[] {
+  const rowsBySlope = SKEW_SLOPES.map((slope) =>
+    joinByFrames(
+      lines.map(({ text, frame }) => ({
+        text,
+        frame: { ...frame, top: frame.top - slope * (frame.left + frame.width / 2) },
+      })),
+    ),
+  );
+  return rowsBySlope.reduce((fewestRows, rows) => (rows.length < fewestRows.length ? rows : fewestRows));
 }
 
 /** Pairs each run of values with the labels just before it, which covers both row order and column order. */
@@ -85,6 +100,6 @@ function joinByOrder(texts: readonly string[]): string[] {
 /** Rebuilds the printed rows, top to bottom. OCR returns a row's label and its number as separate lines. */
 export function joinLinesIntoRows(lines: readonly RecognizedLine[]): string[] {
   return lines.every((line): line is FramedLine => Boolean(line.frame))
-    ? joinByFrames(lines)
+    ? joinByDeskewedFrames(lines)
     : joinByOrder(lines.map(({ text }) => text.trim()));
 }
