@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import type { TextStyle, ViewStyle } from 'react-native';
 
 /** Embedded by the expo-font config plugin. Japanese falls back to the system face at the same weight. */
 export const UI_FONT_FAMILY = 'Outfit';
@@ -10,6 +10,14 @@ export const DISABLED_OPACITY = 0.4;
 export const ANIMATION_DURATION_MS = 220;
 
 export const spacing = { xs: 4, sm: 8, gap: 12, gutter: 16, section: 24 } as const;
+
+/** Aligns two children to opposite edges, and wraps the second when large text leaves it no room. */
+export const splitRowStyle: ViewStyle = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+};
 
 export const radii = { input: 10, tile: 12, card: 16, sheet: 24, pill: 999 } as const;
 

@@ -51,6 +51,24 @@ export const LIBRARY_SCENES: Scene[] = [
     },
   },
   {
+    sample: 'month',
+    steps: {
+      'library-sort-menu': (app, { library }) => app.pressButton(library.sortBy(library.sorts.edited)),
+      async 'folder-rename'(app, { common, library }) {
+        await app.getControl('menuitem', library.sorts.number).click();
+        await app.selectMenuItem('2026年12月', common.rename);
+      },
+      async 'lists-rename'(app, { common, lists }) {
+        await app.pressButton(common.close, lists.title);
+        await app.selectMenuItem('大和交通', common.rename);
+      },
+      async 'trash-delete-now'(app, { common, trash }) {
+        await app.pressButton(common.close, common.back, trash.title);
+        await app.selectMenuItem('2026年11月', trash.deleteNow);
+      },
+    },
+  },
+  {
     steps: {
       trash: (app, { trash }) => app.pressButton(trash.title),
       'trash-confirm': (app, { trash }) => app.pressButton(trash.emptyTrash),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { OptionTile } from '@/components/ui/OptionTile';
-import { radii, spacing } from '@/constants/theme';
+import { radii, spacing, splitRowStyle } from '@/constants/theme';
 import type { Product } from '@/interfaces/billing.interface';
 import { useMessages } from '@/providers/EnvironmentContext';
 
@@ -45,13 +45,6 @@ const styles = StyleSheet.create({
     padding: spacing.gutter,
     borderRadius: radii.card,
   },
-  details: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
+  details: { ...splitRowStyle, flex: 1, columnGap: spacing.sm },
   texts: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { colors } from '@/constants/colors';
-import { spacing } from '@/constants/theme';
+import { spacing, splitRowStyle } from '@/constants/theme';
 import { FREE_SLIP_LIMIT } from '@/core/entitlement/entitlement';
 import { useUsage } from '@/hooks/useUsage';
 import { describeEntitlement } from '@/locales/descriptions';
@@ -40,12 +40,6 @@ export function PlanStatusCard({ onOpenPro }: { onOpenPro(): void }): ReactEleme
 
 const styles = StyleSheet.create({
   card: { gap: spacing.gap, padding: spacing.gutter, backgroundColor: colors.chromeRaised },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
+  row: { ...splitRowStyle, gap: spacing.sm },
   texts: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { spacing, splitRowStyle } from '@/constants/theme';
 
 import { AppText } from './AppText';
 
@@ -21,13 +21,5 @@ export function ControlRow({ label, children }: ControlRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.gap,
-  },
+  row: { ...splitRowStyle, gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.gap },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { spacing, splitRowStyle } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Badge } from './Badge';
@@ -53,13 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
+  texts: { ...splitRowStyle, flex: 1, columnGap: spacing.sm },
   text: { flexShrink: 1 },
 });

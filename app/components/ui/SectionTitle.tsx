@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { spacing, splitRowStyle } from '@/constants/theme';
 
 import { AppText } from './AppText';
 
@@ -31,13 +31,7 @@ export function SectionTitle({ title, caption, children }: SectionTitleProps): R
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.gap,
-  },
+  row: { ...splitRowStyle, columnGap: spacing.gap },
   texts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
